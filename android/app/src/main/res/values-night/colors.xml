@@ -1,0 +1,5 @@
+<?xml version="1.0" encoding="utf-8"?>
+<resources>
+  <color name="background">#101418</color>
+  <color name="accent">#7DD3FC</color>
+</resources>
