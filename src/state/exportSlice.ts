@@ -1,0 +1,51 @@
+import { createExport } from '../backup/createExport';
+import { getCurrentTimestamp } from '../prompts/dates';
+import { describeFailure } from './failureMessage';
+import { yieldToRenderer } from './taskQueue';
+import type { SliceContext } from './types';
+
+export type ExportStatus =
+  | { phase: 'idle' | 'exporting' }
+  | { phase: 'exported'; promptCount: number; omittedCount: number }
+  | { phase: 'empty'; omittedCount: number }
+  | { phase: 'failed'; message: string };
+
+export interface ExportSlice {
+  exportStatus: ExportStatus;
+  exportBackup(): Promise<void>;
+  dismissExportResult(): void;
+}
+
+export function createExportSlice({ set, get, services }: SliceContext): ExportSlice {
+  async function writeBackup(): Promise<ExportStatus> {
+    await yieldToRenderer();
+    const { prompts, piles } = get();
+    const backupExport = createExport(prompts, piles, getCurrentTimestamp());
+    const { fileName, fileText, promptCount, omittedCount } = backupExport;
+    if (promptCount === 0) return { phase: 'empty', omittedCount };
+
+    const result = await services.backupFiles.save(fileName, fileText);
+    return result === 'saved'
+      ? { phase: 'exported', promptCount, omittedCount }
+      : { phase: 'idle' };
+  }
+
+  return {
+    exportStatus: { phase: 'idle' },
+
+    async exportBackup() {
+      if (get().exportStatus.phase === 'exporting') return;
+      set({ exportStatus: { phase: 'exporting' } });
+      try {
+        set({ exportStatus: await writeBackup() });
+      } catch (error) {
+        const message = describeFailure("Your backup wasn't saved.", error);
+        set({ exportStatus: { phase: 'failed', message } });
+      }
+    },
+
+    dismissExportResult() {
+      if (get().exportStatus.phase !== 'exporting') set({ exportStatus: { phase: 'idle' } });
+    },
+  };
+}

@@ -1,0 +1,16 @@
+export type TaskQueue = <Result>(task: () => Promise<Result>) => Promise<Result>;
+
+/** Runs tasks one at a time, in call order. A rejected task does not affect the next. */
+export function createTaskQueue(): TaskQueue {
+  let lastTask: Promise<unknown> = Promise.resolve();
+  return task => {
+    const result = lastTask.then(task);
+    lastTask = result.catch(() => {});
+    return result;
+  };
+}
+
+/** Lets React draw a busy state before long synchronous work. */
+export function yieldToRenderer(): Promise<void> {
+  return new Promise(resolve => setTimeout(resolve, 0));
+}
