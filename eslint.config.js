@@ -24,7 +24,7 @@ const BROWSER_GLOBALS = ['window', 'document', 'localStorage'];
 function restrictImports(files, allowedDirectories, forbiddenPackages) {
   const directories = [
     ...['screens', 'components', 'theme', 'state', 'database', 'services', 'native'],
-    ...['dev', 'test', ...FEATURES],
+    ...['async', 'dev', 'test', ...FEATURES],
   ];
   const forbiddenDirectories = directories.filter(name => !allowedDirectories.includes(name));
   const patterns = [
@@ -49,7 +49,7 @@ function restrictImports(files, allowedDirectories, forbiddenPackages) {
 }
 
 const NON_UI = [...DEVICE_LIBRARIES, ...UI_LIBRARIES];
-const DOMAIN = [...FEATURES, 'services'];
+const DOMAIN = [...FEATURES, 'services', 'async'];
 
 module.exports = [
   { ignores: ['android/', 'ios/', 'build/', 'coverage/', 'test-results/'] },
@@ -61,6 +61,7 @@ module.exports = [
       'no-void': ['error', { allowAsStatement: true }],
     },
   },
+  { files: ['*.mts'], languageOptions: { parser: require('@typescript-eslint/parser') } },
   {
     files: ['**/*.{ts,tsx}'],
     ignores: TEST_FILES,
@@ -100,6 +101,6 @@ module.exports = [
   restrictImports(['src/state/**'], ['database', ...DOMAIN], DEVICE_LIBRARIES),
   restrictImports(['src/database/**'], DOMAIN, NON_UI),
   restrictImports([`src/{${FEATURES.join(',')}}/**`], DOMAIN, NON_UI),
-  restrictImports(['src/services/**'], [], NON_UI),
-  restrictImports(['src/native/**'], ['services'], []),
+  restrictImports(['src/{services,async}/**'], [], NON_UI),
+  restrictImports(['src/native/**'], ['services', 'async'], []),
 ];

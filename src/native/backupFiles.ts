@@ -9,6 +9,7 @@ import {
 import { Platform } from 'react-native';
 import RNFS from 'react-native-fs';
 import { FileReadError, type BackupFiles } from '../services';
+import { decodeBase64Text, encodeBase64Text } from './base64';
 import { convertPathToUri, convertUriToPath } from './fileUri';
 
 export function createBackupFiles(): BackupFiles {
@@ -76,11 +77,10 @@ async function readAndroidDocument(
 async function readUtf8File(path: string, maxSizeBytes: number): Promise<string> {
   const { size } = await RNFS.stat(path);
   assertSizeWithinLimit(size, maxSizeBytes);
+  const base64 = await RNFS.readFile(path, 'base64');
   try {
-    return await RNFS.readFile(path, 'utf8');
+    return decodeBase64Text(base64);
   } catch (error) {
-    // A native I/O error has a code. The JavaScript decoder throws a plain Error.
-    if (isErrorWithCode(error)) throw error;
     throw new FileReadError('notUtf8', `The file is not valid UTF-8: ${String(error)}`);
   }
 }
@@ -95,7 +95,7 @@ function exportText(fileName: string, text: string): Promise<void> {
   return runInTemporaryDirectory('backup-export', async directory => {
     // iOS ignores the `fileName` option and uses the name of the source.
     const sourcePath = `${directory}/${fileName}`;
-    await RNFS.writeFile(sourcePath, text, 'utf8');
+    await RNFS.writeFile(sourcePath, encodeBase64Text(text), 'base64');
     const [result] = await saveDocuments({
       sourceUris: [convertPathToUri(sourcePath)],
       fileName,

@@ -1,9 +1,7 @@
 import RNFS from 'react-native-fs';
+import { decodeBase64Bytes } from './base64';
 import { resolveAudioPath } from './dataDirectory';
 import { parseMp4Duration } from './mp4Duration';
-
-// Hermes implements `atob` natively, and React Native's types do not declare it.
-declare function atob(base64: string): string;
 
 /**
  * Implements `AudioPlayer.readDuration` from the file's header. The player cannot be used for
@@ -15,5 +13,5 @@ export async function readRecordingDuration(audioPath: string): Promise<number |
 
   // A recording is at most 5 MB. `RNFS.read` would read less, but its iOS method declares
   // `NSInteger *` parameters, which React Native's interop layer does not convert.
-  return parseMp4Duration(atob(await RNFS.readFile(path, 'base64')));
+  return parseMp4Duration(decodeBase64Bytes(await RNFS.readFile(path, 'base64')));
 }

@@ -1,5 +1,5 @@
+import { createTaskQueue } from '../async/taskQueue';
 import type { Services, SqlDatabase } from '../services';
-import { createTaskQueue } from './taskQueue';
 
 export interface Connection {
   open(): Promise<void>;

@@ -1,7 +1,7 @@
+import { yieldToRenderer } from '../async/promises';
 import { createExport } from '../backup/createExport';
 import { getCurrentTimestamp } from '../prompts/dates';
 import { describeFailure } from './failureMessage';
-import { yieldToRenderer } from './taskQueue';
 import type { SliceContext } from './types';
 
 export type ExportStatus =

@@ -1,3 +1,4 @@
+import { yieldToRenderer } from '../async/promises';
 import { readBackup } from '../backup/parseBackup';
 import { planImport, type ImportPlan } from '../backup/planImport';
 import { upsertPile } from '../database/pilesTable';
@@ -5,13 +6,16 @@ import { insertPrompt } from '../database/promptsTable';
 import { getCurrentTimestamp } from '../prompts/dates';
 import type { PickedFile } from '../services';
 import { describeFailure } from './failureMessage';
-import { yieldToRenderer } from './taskQueue';
 import type { SliceContext } from './types';
 
 export type ImportStatus =
   | { phase: 'reading' }
   | { phase: 'invalid' | 'unreadable'; message: string }
-  | { phase: 'preview' | 'importing' | 'imported'; plan: ImportPlan; writeError?: string };
+  | {
+      phase: 'preview' | 'nothingNew' | 'importing' | 'imported';
+      plan: ImportPlan;
+      writeError?: string;
+    };
 
 export interface ImportSlice {
   /** Null when no file is chosen. */
@@ -30,7 +34,9 @@ export function createImportSlice({ set, get, services, connection }: SliceConte
       if ('cause' in result) return { phase: 'invalid', message: result.cause };
       // A prompt in its undo window would otherwise count as a duplicate and then disappear.
       await get().purgeDeletedPrompts();
-      return { phase: 'preview', plan: planImport(result.backup, get(), getCurrentTimestamp()) };
+      const plan = planImport(result.backup, get(), getCurrentTimestamp());
+      const hasNewRows = plan.newPrompts.length + plan.newPiles.length > 0;
+      return { phase: hasNewRows ? 'preview' : 'nothingNew', plan };
     } catch (error) {
       return { phase: 'unreadable', message: describeFailure('Nothing was imported.', error) };
     }

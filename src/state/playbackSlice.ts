@@ -1,4 +1,4 @@
-import { createTaskQueue } from './taskQueue';
+import { createTaskQueue } from '../async/taskQueue';
 import type { SliceContext } from './types';
 
 /** Plays the draft's recording. */

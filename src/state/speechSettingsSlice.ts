@@ -1,7 +1,7 @@
 import { updateDefaultLocale } from '../database/appStateTable';
 import type { LanguageInstallMethod, SpeechLocale, VoicePermissions } from '../services';
 import { parseSpeechLocale } from '../voice/locale';
-import type { SliceContext } from './types';
+import type { SliceContext, StoreState } from './types';
 
 const LAST_USED_LOCALE_KEY = 'lastUsedLocale';
 
@@ -26,6 +26,10 @@ export interface SpeechSettingsSlice {
 
 export function selectRecordingLocale(state: SpeechSettingsSlice): SpeechLocale {
   return state.lastUsedLocale ?? state.defaultLocale;
+}
+
+export function selectDraftLocale(state: StoreState): SpeechLocale {
+  return state.draft.locale ?? selectRecordingLocale(state);
 }
 
 export function createSpeechSettingsSlice(context: SliceContext): SpeechSettingsSlice {

@@ -1,7 +1,7 @@
+import { createDeferred } from '../async/promises';
 import { failPendingTranscription } from '../prompts/draft';
 import { isBlank } from '../prompts/text';
 import type { SpeechLocale } from '../services';
-import { createDeferred } from '../voice/async';
 import { transcribeRecording } from '../voice/fileTranscription';
 import type { TranscriptionResult } from '../voice/transcriptionResult';
 import type { SliceContext } from './types';

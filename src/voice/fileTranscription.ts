@@ -1,5 +1,5 @@
+import { waitForSettlement } from '../async/promises';
 import type { SpeechLocale, SpeechRecognizer, SpeechResult } from '../services';
-import { waitForSettlement } from './async';
 import { MAX_RECORDING_MS } from './duration';
 import { applyResult, EMPTY_TRANSCRIPT, getFullText } from './transcript';
 import {

@@ -1,5 +1,5 @@
+import { waitForSettlement } from '../async/promises';
 import type { SpeechLocale, SpeechRecognizer } from '../services';
-import { waitForSettlement } from './async';
 import {
   applyResult,
   commitTranscript,

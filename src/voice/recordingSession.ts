@@ -1,5 +1,5 @@
+import { createDeferred, waitForSettlement } from '../async/promises';
 import type { RecorderInterruption, RecorderProgress, Services, SpeechLocale } from '../services';
-import { createDeferred, waitForSettlement } from './async';
 import { MAX_RECORDING_MS } from './duration';
 import { LiveRecognition, type RecognitionState } from './liveRecognition';
 import type { TranscriptionResult } from './transcriptionResult';

@@ -4,6 +4,7 @@ import {
   type ExpoSpeechRecognitionOptions,
   type ExpoSpeechRecognitionResultEvent,
 } from 'expo-speech-recognition';
+import { createDeferred } from '../../async/promises';
 import { SpeechError, type SpeechResultListener } from '../../services';
 import { convertErrorEvent, isExpectedAfterStop } from './errors';
 
@@ -30,8 +31,8 @@ export function startNativeSession(
   options: ExpoSpeechRecognitionOptions,
   listener: SessionListener
 ): NativeSession {
-  const ended = createSignal();
-  const finished = createSignal();
+  const ended = createDeferred();
+  const finished = createDeferred();
   // True until `audiostart` or an error. A `result` or `end` before either belongs to the
   // previous session, or to an abort that overtook the start.
   let isStarting = true;
@@ -113,12 +114,4 @@ export function startNativeSession(
     throw error;
   }
   return { ended: ended.promise, stop, abort, unsubscribe };
-}
-
-function createSignal(): { promise: Promise<void>; resolve(): void } {
-  let resolve = (): void => {};
-  const promise = new Promise<void>(resolvePromise => {
-    resolve = resolvePromise;
-  });
-  return { promise, resolve };
 }

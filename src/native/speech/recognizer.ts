@@ -1,4 +1,5 @@
 import type { ExpoSpeechRecognitionOptions } from 'expo-speech-recognition';
+import { waitForSettlement } from '../../async/promises';
 import { SpeechError, type SpeechLocale, type SpeechRecognizer } from '../../services';
 import { readRecordingDuration } from '../recordingDuration';
 import { downloadLanguage, getInstallMethod, isLanguageAvailable } from './languages';
@@ -32,7 +33,7 @@ export function createSpeechRecognizer(): SpeechRecognizer {
         throw new SpeechError('unavailable', `Locale ${locale} is not available on the device`);
       }
       const options = await getOptions();
-      if (session) await waitForEnd(session);
+      if (session) await waitForSettlement(session.ended, END_TIMEOUT_MS);
       if (requestId !== ownRequestId) return;
 
       session?.unsubscribe();
@@ -97,14 +98,4 @@ async function prepareFileOptions(
     throw new SpeechError('failed', `audioPath "${audioPath}" is missing or unplayable`);
   }
   return buildFileOptions(audioPath, locale);
-}
-
-function waitForEnd(session: NativeSession): Promise<void> {
-  return new Promise(resolve => {
-    const timer = setTimeout(resolve, END_TIMEOUT_MS);
-    void session.ended.then(() => {
-      clearTimeout(timer);
-      resolve();
-    });
-  });
 }

@@ -28,3 +28,8 @@ export async function waitForSettlement(
   clearTimeout(timer);
   return result;
 }
+
+/** Lets React draw a busy state before long synchronous work. */
+export function yieldToRenderer(): Promise<void> {
+  return new Promise(resolve => setTimeout(resolve, 0));
+}

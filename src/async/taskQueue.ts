@@ -9,8 +9,3 @@ export function createTaskQueue(): TaskQueue {
     return result;
   };
 }
-
-/** Lets React draw a busy state before long synchronous work. */
-export function yieldToRenderer(): Promise<void> {
-  return new Promise(resolve => setTimeout(resolve, 0));
-}
