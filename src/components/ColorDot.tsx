@@ -1,0 +1,13 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+interface ColorDotProps {
+  color: string;
+  size?: number;
+}
+
+export function ColorDot({ color, size = 8 }: ColorDotProps): ReactElement {
+  return (
+    <View style={{ backgroundColor: color, borderRadius: size / 2, height: size, width: size }} />
+  );
+}
