@@ -1,0 +1,50 @@
+import { useEffect, useState, type ReactElement } from 'react';
+
+import { TextButton } from '../../components/TextButton';
+import { selectDraftLocale, type SpeechRemedy } from '../../state/speechSettingsSlice';
+import { useAppStore, useStoreApi } from '../../state/StoreContext';
+import { Notice } from '../shared/Notice';
+import { TranscribeAgainButton } from './TranscribeAgainButton';
+
+const MESSAGE =
+  "Transcription isn't available for this language on this device. Your recording is saved — type the words or try again later.";
+
+type Remedy = SpeechRemedy | 'downloadRequested';
+
+const DETAILS: Partial<Record<Remedy, string>> = {
+  permission: 'Saypile needs your permission to use the microphone and speech recognition.',
+  systemSettings: 'Add the language in Settings › General › Keyboard, and turn on Dictation.',
+  downloadRequested: 'Your phone was asked to download the language. Try again once it has.',
+};
+
+/** The unavailable message, with whatever would make the language available on this phone. */
+export function UnavailableNotice(): ReactElement {
+  const { findSpeechRemedy, downloadLanguage, openSystemSettings } = useStoreApi().getState();
+  const locale = useAppStore(selectDraftLocale);
+  const [remedy, setRemedy] = useState<Remedy>('none');
+
+  useEffect(() => {
+    void findSpeechRemedy(locale).then(setRemedy);
+  }, [findSpeechRemedy, locale]);
+
+  async function requestDownload(): Promise<void> {
+    if (await downloadLanguage(locale)) setRemedy('downloadRequested');
+  }
+
+  return (
+    <Notice tone="warning" text={MESSAGE} detail={DETAILS[remedy]}>
+      <TranscribeAgainButton />
+      {remedy === 'download' && (
+        <TextButton
+          icon="download"
+          color="warning"
+          label="Download language"
+          onPress={requestDownload}
+        />
+      )}
+      {remedy === 'permission' && (
+        <TextButton color="warning" label="Open Settings" onPress={openSystemSettings} />
+      )}
+    </Notice>
+  );
+}

@@ -1,0 +1,78 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import Animated, { useAnimatedRef } from 'react-native-reanimated';
+import Sortable, { type SortableGridRenderItemInfo } from 'react-native-sortables';
+
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { Header } from '../../components/Header';
+import { ScrollBody } from '../../components/ScrollBody';
+import type { Pile } from '../../piles/pile';
+import { useAppStore } from '../../state/StoreContext';
+import { durations, spacing } from '../../theme';
+import type { ScreenProps } from '../routes';
+import { Screen } from '../shared/Screen';
+import { PileRow } from './PileRow';
+
+export function PilesScreen({ navigation }: ScreenProps<'Piles'>): ReactElement {
+  const hasPiles = useAppStore(state => state.piles.length > 0);
+  return (
+    <Screen
+      buttons={
+        <Button icon="plus" label="Add pile" onPress={() => navigation.navigate('PileForm')} />
+      }
+    >
+      <Header title="Piles" />
+      {hasPiles ? (
+        <PileList />
+      ) : (
+        <ScrollBody isCentered>
+          <EmptyState
+            icon="layers-outline"
+            title="No piles yet"
+            message="Piles keep related prompts together, such as Writing or Code. Filing is always optional."
+          />
+        </ScrollBody>
+      )}
+    </Screen>
+  );
+}
+
+function PileList(): ReactElement {
+  const piles = useAppStore(state => state.piles);
+  const movePile = useAppStore(state => state.movePile);
+  const scrollRef = useAnimatedRef<Animated.ScrollView>();
+
+  return (
+    <Animated.ScrollView ref={scrollRef} contentContainerStyle={styles.content}>
+      <Sortable.Grid
+        data={piles}
+        renderItem={renderPile}
+        onDragEnd={({ key, fromIndex, toIndex }) => {
+          if (fromIndex !== toIndex) void movePile(key, toIndex);
+        }}
+        customHandle
+        dragActivationDelay={0}
+        activationAnimationDuration={durations.fast}
+        activeItemScale={1.03}
+        inactiveItemOpacity={0.6}
+        overDrag="vertical"
+        rowGap={10}
+        scrollableRef={scrollRef}
+      />
+      <AppText variant="caption" color="textMuted" style={styles.hint}>
+        Tap a pile to rename or recolor it. Drag to reorder.
+      </AppText>
+    </Animated.ScrollView>
+  );
+}
+
+function renderPile({ item }: SortableGridRenderItemInfo<Pile>): ReactElement {
+  return <PileRow pile={item} />;
+}
+
+const styles = StyleSheet.create({
+  content: { padding: spacing.lg, paddingTop: spacing.sm },
+  hint: { marginHorizontal: spacing.xs, marginTop: spacing.md },
+});

@@ -1,0 +1,55 @@
+import { useRef, type ReactElement } from 'react';
+import { ScrollView, StyleSheet, View, type ScrollViewInstance } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+
+import { AppText } from '../../components/AppText';
+import { useAppStore } from '../../state/StoreContext';
+import { spacing } from '../../theme';
+import { getFullText, getStableText } from '../../voice/transcript';
+import { RecognitionNotice } from './RecognitionNotice';
+
+const SCREEN_HEIGHT_FRACTION = 0.2;
+
+interface LiveTranscriptProps {
+  isRecording: boolean;
+}
+
+/** The words so far, scrolled to their end. Its height is fixed, so the sheet does not grow. */
+export function LiveTranscript({ isRecording }: LiveTranscriptProps): ReactElement {
+  const { transcript, failure } = useAppStore(state => state.recognition);
+  const scrollRef = useRef<ScrollViewInstance>(null);
+  const minHeight = useSafeAreaFrame().height * SCREEN_HEIGHT_FRACTION;
+  const fullText = getFullText(transcript);
+  const stableText = getStableText(transcript);
+
+  return (
+    <View style={[styles.container, { minHeight }]}>
+      {failure !== null && <RecognitionNotice failure={failure} />}
+      {fullText !== '' && (
+        <ScrollView
+          ref={scrollRef}
+          tabIndex={0}
+          nestedScrollEnabled
+          onContentSizeChange={() => scrollRef.current?.scrollToEnd({ animated: false })}
+          style={{ maxHeight: failure === null ? minHeight : minHeight / 2 }}
+        >
+          <AppText variant="transcript">
+            {stableText}
+            <AppText variant="transcript" color="textMuted">
+              {fullText.slice(stableText.length)}
+            </AppText>
+          </AppText>
+        </ScrollView>
+      )}
+      {fullText === '' && failure === null && isRecording && (
+        <AppText variant="transcript" color="textMuted">
+          Say your prompt. The words will appear here.
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { gap: spacing.md },
+});
