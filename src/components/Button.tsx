@@ -73,6 +73,7 @@ const useStyles = createStyleHook(colors => {
     backgroundColor: color,
     borderColor: color,
     flexGrow: 12,
+    paddingHorizontal: spacing.md,
   });
   return StyleSheet.create({
     button: {

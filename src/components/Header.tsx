@@ -27,27 +27,22 @@ export function Header({ title, action }: HeaderProps): ReactElement {
       <AppText role="heading" variant="screenTitle" isCentered style={styles.title}>
         {title}
       </AppText>
-      <View style={[styles.side, styles.action]}>{action}</View>
+      <View style={action ? styles.action : styles.side}>{action}</View>
     </View>
   );
 }
 
+const SIDE_WIDTH = 96;
+
 const styles = StyleSheet.create({
   header: { alignItems: 'center', flexDirection: 'row', minHeight: 56 },
-  // Equal sides center the title. They give way when large text needs the room.
+  // The title is centered between equal sides, which give way when large text needs the room.
   side: {
-    flexBasis: 96,
-    flexGrow: 1,
+    flexBasis: SIDE_WIDTH,
     flexShrink: 100,
     minWidth: TOUCH_TARGET + spacing.xs,
     paddingLeft: spacing.xs,
   },
-  action: {
-    alignItems: 'flex-end',
-    flexBasis: 'auto',
-    flexShrink: 0,
-    minWidth: 96,
-    paddingRight: spacing.lg,
-  },
-  title: { flexShrink: 1 },
+  action: { alignItems: 'flex-end', minWidth: SIDE_WIDTH, paddingRight: spacing.lg },
+  title: { flexGrow: 1, flexShrink: 1 },
 });

@@ -9,13 +9,14 @@ export const fonts = {
 };
 
 export const MAX_FONT_SCALE = 2;
+export const TRANSCRIPT_LINE_HEIGHT = 30;
 
 /** Line heights leave room for Devanagari's marks above and below the line. */
 export const typography = StyleSheet.create({
   timer: { fontFamily: fonts.extraBold, fontSize: 34, lineHeight: 42 },
   title: { fontFamily: fonts.extraBold, fontSize: 28, lineHeight: 36, letterSpacing: -0.6 },
   heading: { fontFamily: fonts.extraBold, fontSize: 20, lineHeight: 28, letterSpacing: -0.2 },
-  transcript: { fontFamily: fonts.medium, fontSize: 20, lineHeight: 30 },
+  transcript: { fontFamily: fonts.medium, fontSize: 20, lineHeight: TRANSCRIPT_LINE_HEIGHT },
   screenTitle: { fontFamily: fonts.semiBold, fontSize: 17, lineHeight: 24 },
   editor: { fontFamily: fonts.regular, fontSize: 17, lineHeight: 26 },
   body: { fontFamily: fonts.regular, fontSize: 16, lineHeight: 24 },

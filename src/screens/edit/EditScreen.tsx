@@ -1,6 +1,6 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { Header } from '../../components/Header';
@@ -10,11 +10,9 @@ import { useAppStore } from '../../state/StoreContext';
 import { spacing } from '../../theme';
 import type { ScreenProps } from '../routes';
 import { Screen } from '../shared/Screen';
-import { EditorNotices } from './EditorNotices';
+import { EditorPanels } from './EditorPanels';
 import { PilePicker } from './PilePicker';
 import { PromptInput } from './PromptInput';
-import { RecordingSection } from './RecordingSection';
-import { TranscriptionNotice } from './TranscriptionNotice';
 
 export function EditScreen({ navigation }: ScreenProps<'Edit'>): ReactElement {
   const isOpen = useAppStore(state => state.draftMode === 'editing');
@@ -39,17 +37,7 @@ export function EditScreen({ navigation }: ScreenProps<'Edit'>): ReactElement {
         title={isNew ? 'New prompt' : 'Edit prompt'}
         action={<Button isCompact label="Save" isDisabled={!canSave} onPress={saveDraft} />}
       />
-      {/* Shrinks and scrolls when the keyboard or large text would otherwise squeeze the input. */}
-      <ScrollView
-        alwaysBounceVertical={false}
-        keyboardShouldPersistTaps="always"
-        style={styles.panels}
-        contentContainerStyle={styles.panelsContent}
-      >
-        <EditorNotices />
-        <RecordingSection />
-        <TranscriptionNotice />
-      </ScrollView>
+      <EditorPanels />
       <View style={styles.input}>
         <PromptInput />
       </View>
@@ -59,7 +47,5 @@ export function EditScreen({ navigation }: ScreenProps<'Edit'>): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  panels: { flexGrow: 0, flexShrink: 1 },
-  panelsContent: { gap: spacing.sm, paddingHorizontal: spacing.lg },
-  input: { flex: 1, marginTop: spacing.sm, minHeight: 132, paddingHorizontal: spacing.lg },
+  input: { flex: 1, marginTop: spacing.sm, minHeight: 90, paddingHorizontal: spacing.lg },
 });

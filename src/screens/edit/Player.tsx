@@ -70,9 +70,10 @@ function Timeline(): ReactElement {
           setHeldPositionMs(playbackPositionMs);
           setDraggedPositionMs(playbackPositionMs);
         }}
-        onValueChange={setDraggedPositionMs}
+        // A screen reader changes the value without a drag.
+        onValueChange={heldPositionMs === null ? seekPlayback : setDraggedPositionMs}
         onSlidingComplete={positionMs => {
-          void seekPlayback(Math.round(positionMs));
+          void seekPlayback(positionMs);
           setHeldPositionMs(null);
         }}
         minimumTrackTintColor={colors.accent}

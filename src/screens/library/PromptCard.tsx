@@ -35,8 +35,7 @@ function PromptCardContent({ prompt }: PromptCardProps): ReactElement {
   const pile = useAppStore(state => state.piles.find(({ id }) => id === prompt.pileId));
   const searchTerms = useAppStore(state => state.searchTerms);
   const dateReferenceMs = useAppStore(state => state.dateReferenceMs);
-  /** A press that turned into a swipe can still be reported on release. */
-  const hasSwiped = useRef(false);
+  const isSwiping = useRef(false);
 
   const hasText = !isBlank(prompt.text);
   const preview = hasText ? createPreview(prompt, searchTerms) : RECORDING_ONLY_LABEL;
@@ -44,7 +43,7 @@ function PromptCardContent({ prompt }: PromptCardProps): ReactElement {
   const labelParts = [preview, pile?.name, prompt.audioPath && 'Has a recording', relativeDate];
 
   function handlePress(): void {
-    if (hasSwiped.current) return;
+    if (isSwiping.current) return;
     if (hasText) {
       void copyPrompt(prompt);
     } else {
@@ -54,7 +53,7 @@ function PromptCardContent({ prompt }: PromptCardProps): ReactElement {
   }
 
   function openMenu(): void {
-    navigation.navigate('PromptMenu', { promptId: prompt.id });
+    if (!isSwiping.current) navigation.navigate('PromptMenu', { promptId: prompt.id });
   }
 
   function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
@@ -65,7 +64,7 @@ function PromptCardContent({ prompt }: PromptCardProps): ReactElement {
   return (
     <SwipeToDelete
       itemId={prompt.id}
-      onSwipeStart={() => (hasSwiped.current = true)}
+      onSwipingChange={value => (isSwiping.current = value)}
       onDelete={deletePrompt}
     >
       <Pressable
@@ -75,9 +74,8 @@ function PromptCardContent({ prompt }: PromptCardProps): ReactElement {
         accessibilityHint={hasText ? 'Copies the prompt' : 'Opens the editor'}
         accessibilityActions={ACCESSIBILITY_ACTIONS}
         onAccessibilityAction={handleAccessibilityAction}
-        onPressIn={() => (hasSwiped.current = false)}
         onPress={handlePress}
-        onLongPress={() => hasSwiped.current || openMenu()}
+        onLongPress={openMenu}
         style={({ pressed }) => [styles.card, pressed && styles.pressed, isCopied && styles.copied]}
       >
         {hasText ? (

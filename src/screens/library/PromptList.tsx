@@ -32,7 +32,6 @@ export function PromptList(): ReactElement {
     <View style={styles.container}>
       <FlashList
         ref={listRef}
-        testID="prompt-list"
         data={prompts}
         keyExtractor={getPromptId}
         renderItem={renderCard}

@@ -7,7 +7,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
-import { createStyleHook, radii, timings } from '../../theme';
+import { createStyleHook, durations, radii, timings } from '../../theme';
 
 const ACTION_WIDTH = 92;
 const DELETE_THRESHOLD = 120;
@@ -16,13 +16,14 @@ const ACTIVATION_DISTANCE = 12;
 interface SwipeToDeleteProps {
   /** The list reuses this component for other items, and a new id resets the swipe. */
   itemId: string;
-  onSwipeStart(): void;
+  /** Reports false only after the release, which a child may otherwise take for a press. */
+  onSwipingChange(isSwiping: boolean): void;
   /** Resolves with whether the item was deleted. If it was not, the row slides back. */
   onDelete(itemId: string): Promise<boolean>;
 }
 
 export function SwipeToDelete(props: PropsWithChildren<SwipeToDeleteProps>): ReactElement {
-  const { itemId, onSwipeStart, onDelete, children } = props;
+  const { itemId, onSwipingChange, onDelete, children } = props;
   const styles = useStyles();
   const screenWidth = useSafeAreaFrame().width;
   const offset = useSharedValue(0);
@@ -38,6 +39,10 @@ export function SwipeToDelete(props: PropsWithChildren<SwipeToDeleteProps>): Rea
     if (!(await onDelete(deletedItemId))) offset.set(withTiming(0, timings.base));
   }
 
+  function reportSwipeEnd(): void {
+    setTimeout(() => onSwipingChange(false), durations.base);
+  }
+
   const pan = usePanGesture({
     testID: `swipe-${itemId}`,
     activeOffsetX: -ACTIVATION_DISTANCE,
@@ -45,7 +50,7 @@ export function SwipeToDelete(props: PropsWithChildren<SwipeToDeleteProps>): Rea
     onActivate: () => {
       'worklet';
       swipedItemId.set(itemId);
-      scheduleOnRN(onSwipeStart);
+      scheduleOnRN(onSwipingChange, true);
     },
     onUpdate: event => {
       'worklet';
@@ -53,6 +58,7 @@ export function SwipeToDelete(props: PropsWithChildren<SwipeToDeleteProps>): Rea
     },
     onDeactivate: event => {
       'worklet';
+      scheduleOnRN(reportSwipeEnd);
       const deletedItemId = swipedItemId.get();
       if (deletedItemId === null || event.canceled || event.translationX > -DELETE_THRESHOLD) {
         offset.set(withTiming(0, timings.base));

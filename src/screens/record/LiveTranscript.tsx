@@ -4,11 +4,13 @@ import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { AppText } from '../../components/AppText';
 import { useAppStore } from '../../state/StoreContext';
-import { spacing } from '../../theme';
+import { spacing, TRANSCRIPT_LINE_HEIGHT } from '../../theme';
 import { getFullText, getStableText } from '../../voice/transcript';
 import { RecognitionNotice } from './RecognitionNotice';
 
 const SCREEN_HEIGHT_FRACTION = 0.2;
+/** An even number of lines fits, so neither the full nor the half height cuts through a line. */
+const HEIGHT_STEP = 2 * TRANSCRIPT_LINE_HEIGHT;
 
 interface LiveTranscriptProps {
   isRecording: boolean;
@@ -18,7 +20,8 @@ interface LiveTranscriptProps {
 export function LiveTranscript({ isRecording }: LiveTranscriptProps): ReactElement {
   const { transcript, failure } = useAppStore(state => state.recognition);
   const scrollRef = useRef<ScrollViewInstance>(null);
-  const minHeight = useSafeAreaFrame().height * SCREEN_HEIGHT_FRACTION;
+  const targetHeight = useSafeAreaFrame().height * SCREEN_HEIGHT_FRACTION;
+  const minHeight = Math.round(targetHeight / HEIGHT_STEP) * HEIGHT_STEP;
   const fullText = getFullText(transcript);
   const stableText = getStableText(transcript);
 

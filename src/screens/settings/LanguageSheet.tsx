@@ -41,7 +41,7 @@ function LanguageRow({ locale }: { locale: SpeechLocale }): ReactElement {
   return (
     <ListRow
       title={LOCALE_LABELS[locale]}
-      subtitle={isAvailable ? undefined : 'Not installed on this phone'}
+      subtitle={isAvailable ? undefined : 'Not available on this phone yet'}
       isSelected={isSelected}
       onPress={() => {
         void setDefaultLocale(locale);

@@ -1,4 +1,5 @@
 import { useEffect, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Header } from '../../components/Header';
@@ -8,6 +9,7 @@ import { ListRow } from '../../components/ListRow';
 import { ScrollBody } from '../../components/ScrollBody';
 import { Spinner } from '../../components/Spinner';
 import { useAppStore, useStoreApi } from '../../state/StoreContext';
+import { spacing } from '../../theme';
 import { LOCALE_LABELS } from '../../voice/locale';
 import type { ScreenProps } from '../routes';
 import { Screen } from '../shared/Screen';
@@ -73,7 +75,6 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
             onPress={() => chooseBackup(() => navigation.navigate('Import'))}
           />
         </ListGroup>
-        <ExportResult />
         <ListGroup title="Saypile">
           <ListRow
             icon="star-outline"
@@ -92,6 +93,13 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
           No account. No ads. No network.
         </AppText>
       </ScrollBody>
+      <View style={styles.result}>
+        <ExportResult />
+      </View>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  result: { paddingHorizontal: spacing.lg },
+});
