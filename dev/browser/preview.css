@@ -24,6 +24,12 @@ body {
   scrollbar-width: none;
 }
 
+/* A covered screen keeps its layout on a phone. Without one, a list measures every row as empty. */
+#phone [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 aside {
   display: none;
 }

@@ -25,7 +25,7 @@ export function Sheet(props: PropsWithChildren<SheetProps>): ReactElement {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const styles = useStyles();
-  const { progress, isClosing } = useSheetTransition(interceptClose);
+  const { progress, isInteractive } = useSheetTransition(interceptClose);
   const panelHeight = useSharedValue(useSafeAreaFrame().height);
   const scrimStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
   const slideStyle = useAnimatedStyle(() => ({
@@ -55,12 +55,7 @@ export function Sheet(props: PropsWithChildren<SheetProps>): ReactElement {
         />
         <Animated.View
           onLayout={event => panelHeight.set(event.nativeEvent.layout.height)}
-          style={[
-            styles.panel,
-            { paddingBottom: Math.max(insets.bottom, spacing.lg) },
-            isClosing && styles.closing,
-            slideStyle,
-          ]}
+          style={[styles.panel, { paddingBottom: Math.max(insets.bottom, spacing.lg) }, slideStyle]}
         >
           <ScrollView
             tabIndex={0}
@@ -73,6 +68,7 @@ export function Sheet(props: PropsWithChildren<SheetProps>): ReactElement {
           <View style={styles.footer}>{footer}</View>
         </Animated.View>
       </KeyboardAvoider>
+      {!isInteractive && <View style={StyleSheet.absoluteFill} collapsable={false} />}
     </View>
   );
 }
@@ -91,7 +87,6 @@ const useStyles = createStyleHook(colors =>
       flexShrink: 1,
       overflow: 'hidden',
     },
-    closing: { pointerEvents: 'none' },
     content: { gap: spacing.lg, paddingBottom: spacing.xs, paddingHorizontal: 20, paddingTop: 22 },
     footer: { gap: 10, paddingHorizontal: 20, paddingTop: spacing.md },
   })

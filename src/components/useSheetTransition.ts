@@ -12,7 +12,8 @@ import { durations, timings } from '../theme';
 interface SheetTransition {
   /** 0 when the sheet is hidden, and 1 when it is fully shown. */
   progress: SharedValue<number>;
-  isClosing: boolean;
+  /** False while the sheet slides, so that the second half of a double tap cannot hit a button. */
+  isInteractive: boolean;
 }
 
 /**
@@ -23,12 +24,17 @@ export function useSheetTransition(interceptClose: (() => void) | undefined): Sh
   const navigation = useNavigation();
   const progress = useSharedValue(0);
   const isMotionReduced = useReducedMotion();
+  const [hasOpened, setHasOpened] = useState(false);
   const [isClosing, setIsClosing] = useState(false);
   const removalTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
 
   useEffect(() => {
     progress.set(withTiming(1, timings.slow));
-    return () => clearTimeout(removalTimer.current);
+    const openTimer = setTimeout(() => setHasOpened(true), durations.slow);
+    return () => {
+      clearTimeout(openTimer);
+      clearTimeout(removalTimer.current);
+    };
   }, [progress]);
 
   usePreventRemove(true, ({ data }) => {
@@ -42,5 +48,5 @@ export function useSheetTransition(interceptClose: (() => void) | undefined): Sh
     }
   });
 
-  return { progress, isClosing };
+  return { progress, isInteractive: hasOpened && !isClosing };
 }

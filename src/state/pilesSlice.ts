@@ -21,7 +21,8 @@ export interface PilesSlice {
   piles: Pile[];
   /** Rejects on a failed write, which the form reports beside its fields. */
   savePile(input: PileInput): Promise<Pile>;
-  movePile(pileId: string, index: number): Promise<void>;
+  /** Resolves with whether the new order was stored. */
+  movePile(pileId: string, index: number): Promise<boolean>;
   deletePile(pileId: string): Promise<void>;
 }
 
@@ -53,11 +54,11 @@ export function createPilesSlice({ set, get, connection }: SliceContext): PilesS
           await database.executeBatch(piles.map(upsertPile));
           set({ piles });
           get().announce(`Moved to position ${index + 1} of ${piles.length}`);
+          return true;
         })
         .catch(error => {
-          // A new array makes the dragged row return to its stored position.
-          set({ piles: [...get().piles] });
           get().showFailure("The new order wasn't saved.", error);
+          return false;
         }),
 
     deletePile: pileId =>

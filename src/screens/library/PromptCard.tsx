@@ -10,6 +10,7 @@ import { isBlank, RECORDING_ONLY_LABEL } from '../../prompts/text';
 import { createPreview } from '../../search/preview';
 import { useAppStore, useStoreApi } from '../../state/StoreContext';
 import { createStyleHook, radii, spacing, TOUCH_TARGET } from '../../theme';
+import { formatDuration } from '../../voice/duration';
 import { useAppNavigation } from '../routes';
 import { PromptDetails } from './PromptDetails';
 import { PromptText } from './PromptText';
@@ -40,7 +41,8 @@ function PromptCardContent({ prompt }: PromptCardProps): ReactElement {
   const hasText = !isBlank(prompt.text);
   const preview = hasText ? createPreview(prompt, searchTerms) : RECORDING_ONLY_LABEL;
   const relativeDate = formatRelativeDate(prompt.createdAt, dateReferenceMs);
-  const labelParts = [preview, pile?.name, prompt.audioPath && 'Has a recording', relativeDate];
+  const duration = prompt.audioPath && formatDuration(prompt.audioDurationMs ?? 0);
+  const labelParts = [preview, pile?.name, duration, relativeDate, duration && 'Has a recording'];
 
   function handlePress(): void {
     if (isSwiping.current) return;
@@ -84,7 +86,7 @@ function PromptCardContent({ prompt }: PromptCardProps): ReactElement {
           <AppText color="textMuted">{preview}</AppText>
         )}
         <View style={styles.footer}>
-          <PromptDetails prompt={prompt} pile={pile} relativeDate={relativeDate} />
+          <PromptDetails pile={pile} duration={duration} relativeDate={relativeDate} />
           <View style={styles.copiedMark}>
             {isCopied && (
               <View testID="copied-mark">

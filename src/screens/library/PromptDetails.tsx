@@ -5,18 +5,17 @@ import { AppText } from '../../components/AppText';
 import { ColorDot } from '../../components/ColorDot';
 import { Icon } from '../../components/Icon';
 import type { Pile } from '../../piles/pile';
-import type { Prompt } from '../../prompts/prompt';
 import { createTint, radii, spacing } from '../../theme';
-import { formatDuration } from '../../voice/duration';
 
 interface PromptDetailsProps {
-  prompt: Prompt;
   pile: Pile | undefined;
+  /** Null without a recording. */
+  duration: string | null;
   relativeDate: string;
 }
 
 /** The line below a card's text: its pile, its recording and its date. */
-export function PromptDetails({ prompt, pile, relativeDate }: PromptDetailsProps): ReactElement {
+export function PromptDetails({ pile, duration, relativeDate }: PromptDetailsProps): ReactElement {
   return (
     <View style={styles.details}>
       {pile && (
@@ -27,11 +26,11 @@ export function PromptDetails({ prompt, pile, relativeDate }: PromptDetailsProps
           </AppText>
         </View>
       )}
-      {prompt.audioPath !== null && (
+      {duration !== null && (
         <View testID="recording-icon" style={styles.recording}>
           <Icon name="microphone" size={15} />
           <AppText variant="captionMedium" color="textMuted">
-            {formatDuration(prompt.audioDurationMs ?? 0)}
+            {duration}
           </AppText>
         </View>
       )}

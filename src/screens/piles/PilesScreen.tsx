@@ -1,7 +1,10 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
-import Sortable, { type SortableGridRenderItemInfo } from 'react-native-sortables';
+import Sortable, {
+  type SortableGridDragEndParams,
+  type SortableGridRenderItemInfo,
+} from 'react-native-sortables';
 
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
@@ -43,20 +46,28 @@ function PileList(): ReactElement {
   const piles = useAppStore(state => state.piles);
   const movePile = useAppStore(state => state.movePile);
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
+  // The grid keeps the dragged order until it is remounted.
+  const [failureCount, setFailureCount] = useState(0);
+
+  async function storeOrder(drag: SortableGridDragEndParams<Pile>): Promise<void> {
+    if (drag.fromIndex === drag.toIndex) return;
+    if (!(await movePile(drag.key, drag.toIndex))) setFailureCount(count => count + 1);
+  }
 
   return (
     <Animated.ScrollView ref={scrollRef} contentContainerStyle={styles.content}>
       <Sortable.Grid
+        key={failureCount}
         data={piles}
         renderItem={renderPile}
-        onDragEnd={({ key, fromIndex, toIndex }) => {
-          if (fromIndex !== toIndex) void movePile(key, toIndex);
-        }}
+        onDragEnd={storeOrder}
         customHandle
         dragActivationDelay={0}
+        // With the default of 5, a quick drag leaves the handle before the first frame activates it.
+        dragActivationFailOffset={100}
         activationAnimationDuration={durations.fast}
         activeItemScale={1.03}
-        inactiveItemOpacity={0.6}
+        inactiveItemOpacity={1}
         overDrag="vertical"
         rowGap={10}
         scrollableRef={scrollRef}
