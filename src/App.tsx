@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { StatusBar, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -11,7 +11,7 @@ import { Navigator } from './screens/Navigator';
 import type { Services } from './services';
 import { createAppStore } from './state/createAppStore';
 import { StoreContext } from './state/StoreContext';
-import { createStyleHook, useIsDark } from './theme';
+import { createStyleHook, ThemeProvider, useIsDark } from './theme';
 
 interface AppProps {
   services: Services;
@@ -19,7 +19,6 @@ interface AppProps {
 
 export function App({ services }: AppProps): ReactElement {
   const [store] = useState(() => createAppStore(services));
-  const styles = useStyles();
 
   useEffect(() => {
     const { launch, handleLifecycleChange } = store.getState();
@@ -28,18 +27,27 @@ export function App({ services }: AppProps): ReactElement {
   }, [services, store]);
 
   return (
+    <ThemeProvider>
+      <AppWindow>
+        <StoreContext value={store}>
+          <ErrorBoundary FallbackComponent={RenderErrorFallback}>
+            <LaunchGate>
+              <Navigator />
+            </LaunchGate>
+          </ErrorBoundary>
+        </StoreContext>
+      </AppWindow>
+    </ThemeProvider>
+  );
+}
+
+function AppWindow({ children }: PropsWithChildren): ReactElement {
+  const styles = useStyles();
+  return (
     <GestureHandlerRootView style={styles.root}>
       <StatusBar barStyle={useIsDark() ? 'light-content' : 'dark-content'} />
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <KeyboardProvider>
-          <StoreContext value={store}>
-            <ErrorBoundary FallbackComponent={RenderErrorFallback}>
-              <LaunchGate>
-                <Navigator />
-              </LaunchGate>
-            </ErrorBoundary>
-          </StoreContext>
-        </KeyboardProvider>
+        <KeyboardProvider>{children}</KeyboardProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

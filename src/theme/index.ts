@@ -1,5 +1,5 @@
 export * from './colors';
 export * from './metrics';
 export * from './motion';
+export * from './ThemeProvider';
 export * from './typography';
-export * from './useTheme';

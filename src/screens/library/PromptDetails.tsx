@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
@@ -15,7 +15,9 @@ interface PromptDetailsProps {
 }
 
 /** The line below a card's text: its pile, its recording and its date. */
-export function PromptDetails({ pile, duration, relativeDate }: PromptDetailsProps): ReactElement {
+export const PromptDetails = memo(PromptDetailsContent);
+
+function PromptDetailsContent({ pile, duration, relativeDate }: PromptDetailsProps): ReactElement {
   return (
     <View style={styles.details}>
       {pile && (

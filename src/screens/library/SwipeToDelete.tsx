@@ -13,6 +13,9 @@ const ACTION_WIDTH = 92;
 const DELETE_THRESHOLD = 120;
 const ACTIVATION_DISTANCE = 12;
 
+/** One element for every row, which React skips when a row is recycled. */
+const DELETE_LABEL = <DeleteLabel />;
+
 interface SwipeToDeleteProps {
   /** The list reuses this component for other items, and a new id resets the swipe. */
   itemId: string;
@@ -78,18 +81,24 @@ export function SwipeToDelete(props: PropsWithChildren<SwipeToDeleteProps>): Rea
     <GestureDetector gesture={pan} touchAction="pan-y">
       <View style={styles.container}>
         <Animated.View aria-hidden style={[styles.background, actionStyle]}>
-          <View style={styles.action}>
-            <Icon name="trash-can-outline" size={24} color="onAccent" />
-            <AppText variant="captionStrong" color="onAccent">
-              Delete
-            </AppText>
-          </View>
+          {DELETE_LABEL}
         </Animated.View>
         <Animated.View testID="swipe-row" style={rowStyle}>
           {children}
         </Animated.View>
       </View>
     </GestureDetector>
+  );
+}
+
+function DeleteLabel(): ReactElement {
+  return (
+    <View style={useStyles().action}>
+      <Icon name="trash-can-outline" size={24} color="onAccent" />
+      <AppText variant="captionStrong" color="onAccent">
+        Delete
+      </AppText>
+    </View>
   );
 }
 

@@ -1,9 +1,17 @@
+import { createContext, useContext, type PropsWithChildren, type ReactElement } from 'react';
 import { useColorScheme } from 'react-native';
 
 import { DARK_COLORS, LIGHT_COLORS, type Colors } from './colors';
 
+const IsDarkContext = createContext(false);
+
+/** Follows the system's theme, with one subscription for the whole app. */
+export function ThemeProvider({ children }: PropsWithChildren): ReactElement {
+  return <IsDarkContext value={useColorScheme() === 'dark'}>{children}</IsDarkContext>;
+}
+
 export function useIsDark(): boolean {
-  return useColorScheme() === 'dark';
+  return useContext(IsDarkContext);
 }
 
 export function useColors(): Colors {
