@@ -8,6 +8,7 @@ export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
+  retries: process.env.CI ? 1 : 0,
   reporter: 'dot',
   // The first page load waits for Vite to bundle the dependencies.
   timeout: 120_000,

@@ -1,4 +1,11 @@
-import { getText, openApp, SAMPLE, startRecording, tapButton } from '../support/app';
+import {
+  getText,
+  openApp,
+  SAMPLE,
+  startRecording,
+  tapButton,
+  waitForRecorderPosition,
+} from '../support/app';
 
 async function openWithRecognizer(page, behavior) {
   await openApp(page, SAMPLE);
@@ -14,7 +21,7 @@ export async function recordWords(page, behavior = 'manual') {
     recognizer.emitFinal('Plan a three-day trip to Jaipur for two people.');
     recognizer.emitPartial('Keep the mornings free and put the forts on the second day');
   });
-  await getText(page, '0:12').waitFor();
+  await waitForRecorderPosition(page, 12_100);
 }
 
 export const RECORD_STATES = {
@@ -31,7 +38,7 @@ export const RECORD_STATES = {
   },
   async 'with-words'(page) {
     await recordWords(page);
-    await getText(page, '0:16').waitFor();
+    await waitForRecorderPosition(page, 16_000);
   },
   async 'long-transcript'(page) {
     await recordWords(page);

@@ -57,10 +57,13 @@ export async function typePrompt(page: Page, text: string) {
   await getButton(page, 'Type').waitFor();
 }
 
-/** Starts a recording and waits until it has captured one second. */
+export function waitForRecorderPosition(page: Page, positionMs: number) {
+  return page.waitForFunction(ms => window.preview.fakes.recorder.positionMs >= ms, positionMs);
+}
+
 export async function startRecording(page: Page) {
   await tapButton(page, 'Say something');
-  await page.waitForFunction(() => window.preview.fakes.recorder.positionMs >= 1000);
+  await waitForRecorderPosition(page, 1000);
 }
 
 export async function stopRecording(page: Page) {

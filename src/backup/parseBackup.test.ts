@@ -67,6 +67,7 @@ test('a text of 20,000 emoji is within the limit', () => {
 test.each([
   ['It is empty.', () => parseBackup('\uFEFF \n')],
   ["It is incomplete, or it isn't a backup's text.", () => parseBackup('{"format":"prompt-')],
+  ['an edit broke its JSON', () => parseBackup('{"format": "prompt-backup",}\n')],
   ["It wasn't exported from Saypile.", () => parseBackup('[1, 2]')],
   ["It wasn't exported from Saypile.", () => parseFields({ format: 'other', prompts: [1] })],
   ['It was made by a newer version', () => parseFields({ version: 2, prompts: 'changed' })],

@@ -3,7 +3,13 @@ import type { z } from 'zod';
 import { MAX_PILE_NAME_LENGTH } from '../piles/pile';
 import { formatNumber, isBlank, MAX_PROMPT_LENGTH } from '../prompts/text';
 import { FileReadError, type PickedFile } from '../services';
-import { backupSchema, MAX_BACKUP_BYTES, MAX_BACKUP_MEGABYTES, type Backup } from './format';
+import {
+  BACKUP_FORMAT,
+  backupSchema,
+  MAX_BACKUP_BYTES,
+  MAX_BACKUP_MEGABYTES,
+  type Backup,
+} from './format';
 
 /** `cause` is one sentence for the user. */
 export type BackupParseResult = { backup: Backup } | { cause: string };
@@ -41,13 +47,20 @@ export function parseBackup(fileText: string): BackupParseResult {
   try {
     json = JSON.parse(fileText.replace(/^\uFEFF/, ''));
   } catch {
-    return { cause: "It is incomplete, or it isn't a backup's text." };
+    return { cause: describeSyntaxError(fileText) };
   }
 
   const result = backupSchema.safeParse(json);
   return result.success
     ? { backup: result.data }
     : { cause: describeIssue(result.error.issues[0]) };
+}
+
+function describeSyntaxError(fileText: string): string {
+  const isLikelyEdited = fileText.includes(BACKUP_FORMAT) && /[}`]$/.test(fileText.trimEnd());
+  return isLikelyEdited
+    ? 'It is incomplete, or an edit broke its JSON, such as an extra comma or added text.'
+    : "It is incomplete, or it isn't a backup's text.";
 }
 
 function describeIssue(issue: z.core.$ZodIssue | undefined): string {

@@ -56,6 +56,11 @@ export function createDraftSlice(context: SliceContext): DraftSlice {
       // If the row remains, the next launch restores the draft, so its audio must remain too.
       if (await get().persistDraft()) {
         await removeUnreferencedAudio(context, [audioPath, detachedAudioPath]);
+      } else {
+        get().showToast({
+          text: "The draft couldn't be cleared and may come back.",
+          tone: 'error',
+        });
       }
     },
   };

@@ -108,3 +108,15 @@ test('the editor warns while the draft cannot be stored', async () => {
 
   expect(screen.getByText(/would be lost if Saypile closed/)).toBeVisible();
 });
+
+test('a discard that cannot be stored says that the draft may come back', async () => {
+  const { database } = await renderApp();
+  await pressButton('Type');
+  await enterText('Prompt text', 'Discarded');
+  database.writeError = DISK_FULL;
+
+  await pressButton('Back');
+  await pressButton('Discard');
+
+  expect(screen.getByText(/may come back/)).toBeOnTheScreen();
+});
