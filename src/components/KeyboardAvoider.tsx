@@ -3,13 +3,15 @@ import { StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-/** Fills the screen above the keyboard. The keyboard covers the children's bottom safe area. */
+import { spacing } from '../theme';
+
+/** Fills the screen above the keyboard. The keyboard covers most of the bottom safe area. */
 export function KeyboardAvoider({ children }: PropsWithChildren): ReactElement {
   const insets = useSafeAreaInsets();
   return (
     <KeyboardAvoidingView
       behavior="padding"
-      keyboardVerticalOffset={-insets.bottom}
+      keyboardVerticalOffset={Math.min(spacing.md - insets.bottom, 0)}
       style={styles.fill}
     >
       {children}

@@ -40,6 +40,7 @@ export function Sheet(props: PropsWithChildren<SheetProps>): ReactElement {
     <View
       role="dialog"
       aria-modal
+      accessibilityViewIsModal
       aria-label={label}
       onAccessibilityEscape={() => navigation.goBack()}
       style={styles.container}

@@ -1,5 +1,6 @@
 import { useRef, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, type ScrollViewInstance } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { useStoreApi } from '../../state/StoreContext';
 import { spacing } from '../../theme';
@@ -10,6 +11,7 @@ import { TranscriptionNotice } from './TranscriptionNotice';
 /** Everything above the input. It shrinks and scrolls when the keyboard or large text needs room. */
 export function EditorPanels(): ReactElement {
   const store = useStoreApi();
+  const isKeyboardVisible = useKeyboardState(state => state.isVisible);
   const scrollRef = useRef<ScrollViewInstance>(null);
 
   function revealLatestNotice(): void {
@@ -24,7 +26,7 @@ export function EditorPanels(): ReactElement {
       alwaysBounceVertical={false}
       keyboardShouldPersistTaps="always"
       onContentSizeChange={revealLatestNotice}
-      style={styles.panels}
+      style={[styles.panels, isKeyboardVisible && styles.aboveKeyboard]}
       contentContainerStyle={styles.content}
     >
       <EditorNotices />
@@ -36,5 +38,7 @@ export function EditorPanels(): ReactElement {
 
 const styles = StyleSheet.create({
   panels: { flexGrow: 0, flexShrink: 1, marginTop: spacing.xs },
+  // Room for the player, so that the user can listen while typing the words.
+  aboveKeyboard: { maxHeight: 140 },
   content: { gap: spacing.sm, paddingHorizontal: spacing.lg },
 });

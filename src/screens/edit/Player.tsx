@@ -58,7 +58,7 @@ function Timeline(): ReactElement {
         </AppText>
       </View>
       <Slider
-        aria-label="Playback position"
+        accessibilityLabel="Playback position"
         aria-valuemin={0}
         aria-valuemax={Math.round(durationMs / 1000)}
         aria-valuenow={Math.floor(shownPositionMs / 1000)}

@@ -38,7 +38,7 @@ export function TranscriptionNotice(): ReactElement | null {
       return (
         <Notice
           tone="warning"
-          text="Transcription didn't finish. Your recording is saved — type the words or try again."
+          text="The words weren't all written down. Your recording is saved — type them or try again."
         >
           <TranscribeAgainButton />
         </Notice>

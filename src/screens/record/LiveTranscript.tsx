@@ -24,6 +24,7 @@ export function LiveTranscript({ isRecording }: LiveTranscriptProps): ReactEleme
   const minHeight = Math.round(targetHeight / HEIGHT_STEP) * HEIGHT_STEP;
   const fullText = getFullText(transcript);
   const stableText = getStableText(transcript);
+  const scrollToEnd = (): void => scrollRef.current?.scrollToEnd({ animated: false });
 
   return (
     <View style={[styles.container, { minHeight }]}>
@@ -33,7 +34,8 @@ export function LiveTranscript({ isRecording }: LiveTranscriptProps): ReactEleme
           ref={scrollRef}
           tabIndex={0}
           nestedScrollEnabled
-          onContentSizeChange={() => scrollRef.current?.scrollToEnd({ animated: false })}
+          onLayout={scrollToEnd}
+          onContentSizeChange={scrollToEnd}
           style={{ maxHeight: failure === null ? minHeight : minHeight / 2 }}
         >
           <AppText variant="transcript">
