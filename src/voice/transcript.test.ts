@@ -31,6 +31,14 @@ test('a shorter revision of two words replaces them', () => {
   expect(mergeResults(createPartial('twenty five'), createPartial('25'))).toBe('25');
 });
 
+test('a spoken number that is rewritten as digits is not duplicated', () => {
+  expect(mergeResults(createPartial('two thousand twenty'), createPartial('2025'))).toBe('2025');
+});
+
+test('a restart that begins with a number keeps the sentence before it', () => {
+  expect(mergeResults(createPartial(SENTENCE), createPartial('3'))).toBe(`${SENTENCE} 3`);
+});
+
 test('segments on both sides of a silence are joined by one space', () => {
   expect(mergeResults(createFinal('First. '), createFinal(' Second.', 5000))).toBe(
     'First. Second.'

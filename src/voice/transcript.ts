@@ -2,6 +2,8 @@ import type { SpeechResult } from '../services';
 
 /** A gap between two results that is long enough for the recognizer to have restarted. */
 const PAUSE_MS = 1500;
+/** The recognizer rewrites a spoken number of up to this many words as digits. */
+const MAX_NUMBER_WORD_COUNT = 5;
 
 export interface Transcript {
   /** The segments that the recognizer marked as final. */
@@ -64,6 +66,9 @@ function applyText(
 function isRestart(previous: string, next: string, followsPause: boolean): boolean {
   const previousWords = splitWords(previous);
   const nextWords = splitWords(next);
+  const isNumberRewrite = previousWords.length <= MAX_NUMBER_WORD_COUNT && /^\W?\d/.test(next);
+  if (isNumberRewrite && !followsPause) return false;
+
   const isMuchShorter = previousWords.length >= 3 && next.length * 2 <= previous.length;
   if (isMuchShorter) return followsPause || nextWords[0] !== previousWords[0];
   return followsPause && !nextWords.some(word => previousWords.includes(word));
