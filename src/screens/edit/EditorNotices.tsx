@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import type { EditorNotice } from '../../state/editorSlice';
 import { useAppStore } from '../../state/StoreContext';
-import { Notice } from '../shared/Notice';
+import { Notice } from '../common/Notice';
 
 const KEPT = 'What you said until then is here.';
 

@@ -6,7 +6,7 @@ import { TextField } from '../../components/TextField';
 import { countCharacters, formatCount, formatNumber, MAX_PROMPT_LENGTH } from '../../prompts/text';
 import { useAppStore } from '../../state/StoreContext';
 import { spacing } from '../../theme';
-import { useAnnouncement } from '../shared/useAnnouncement';
+import { useAnnouncement } from '../common/useAnnouncement';
 
 const COUNTER_THRESHOLD = 18_000;
 

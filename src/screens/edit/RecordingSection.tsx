@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { TextButton } from '../../components/TextButton';
 import { useAppStore } from '../../state/StoreContext';
 import { spacing } from '../../theme';
-import { Notice } from '../shared/Notice';
+import { Notice } from '../common/Notice';
 import { Player } from './Player';
 
 export function RecordingSection(): ReactElement | null {

@@ -6,8 +6,8 @@ import { ButtonRow } from '../../components/ButtonRow';
 import { Sheet } from '../../components/Sheet';
 import { selectDraftLocale } from '../../state/speechSettingsSlice';
 import { useAppStore } from '../../state/StoreContext';
+import { LanguagePicker } from '../common/LanguagePicker';
 import type { ScreenProps } from '../routes';
-import { LanguagePicker } from '../shared/LanguagePicker';
 
 export function TranscribeAgainSheet({ navigation }: ScreenProps<'TranscribeAgain'>): ReactElement {
   const [locale, setLocale] = useState(useAppStore(selectDraftLocale));

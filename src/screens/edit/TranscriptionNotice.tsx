@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { TextButton } from '../../components/TextButton';
 import { useAppStore } from '../../state/StoreContext';
-import { Notice } from '../shared/Notice';
+import { Notice } from '../common/Notice';
 import { TranscribeAgainButton } from './TranscribeAgainButton';
 import { UnavailableNotice } from './UnavailableNotice';
 

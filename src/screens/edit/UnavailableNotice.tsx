@@ -3,7 +3,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { TextButton } from '../../components/TextButton';
 import { selectDraftLocale, type SpeechRemedy } from '../../state/speechSettingsSlice';
 import { useAppStore, useStoreApi } from '../../state/StoreContext';
-import { Notice } from '../shared/Notice';
+import { Notice } from '../common/Notice';
 import { TranscribeAgainButton } from './TranscribeAgainButton';
 
 const MESSAGE =

@@ -5,8 +5,8 @@ import { Button } from '../../components/Button';
 import { Header } from '../../components/Header';
 import type { ImportStatus } from '../../state/importSlice';
 import { useAppStore, useStoreApi } from '../../state/StoreContext';
+import { Screen } from '../common/Screen';
 import type { ScreenProps } from '../routes';
-import { Screen } from '../shared/Screen';
 import { ImportSummary } from './ImportSummary';
 
 const READING: ImportStatus = { phase: 'reading' };

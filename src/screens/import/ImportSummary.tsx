@@ -12,8 +12,8 @@ import { formatDate } from '../../prompts/dates';
 import { formatCount, formatNumber } from '../../prompts/text';
 import type { ImportStatus } from '../../state/importSlice';
 import { spacing } from '../../theme';
-import { Notice } from '../shared/Notice';
-import { useAnnouncement } from '../shared/useAnnouncement';
+import { Notice } from '../common/Notice';
+import { useAnnouncement } from '../common/useAnnouncement';
 
 const HEADINGS: Record<ImportStatus['phase'], { icon?: IconName; title: string }> = {
   reading: { title: 'Reading the backup…' },

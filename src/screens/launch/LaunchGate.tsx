@@ -2,7 +2,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useAppStore } from '../../state/StoreContext';
-import { AppMark } from '../shared/AppMark';
+import { AppMark } from '../common/AppMark';
 import { RecoveryScreen } from './RecoveryScreen';
 
 /** Shows `children` only once the library is loaded, so that the empty state never flashes. */

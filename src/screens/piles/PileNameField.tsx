@@ -7,7 +7,7 @@ import { TextField } from '../../components/TextField';
 import { MAX_PILE_NAME_LENGTH, trimPileName, type PileNameError } from '../../piles/pile';
 import { countCharacters } from '../../prompts/text';
 import { spacing } from '../../theme';
-import { useAnnouncement } from '../shared/useAnnouncement';
+import { useAnnouncement } from '../common/useAnnouncement';
 
 const ERROR_MESSAGES: Record<PileNameError, string> = {
   empty: 'Give the pile a name.',

@@ -14,8 +14,8 @@ import { ScrollBody } from '../../components/ScrollBody';
 import type { Pile } from '../../piles/pile';
 import { useAppStore } from '../../state/StoreContext';
 import { durations, spacing } from '../../theme';
+import { Screen } from '../common/Screen';
 import type { ScreenProps } from '../routes';
-import { Screen } from '../shared/Screen';
 import { PileRow } from './PileRow';
 
 export function PilesScreen({ navigation }: ScreenProps<'Piles'>): ReactElement {

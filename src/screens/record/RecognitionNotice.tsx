@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { TextButton } from '../../components/TextButton';
 import { useAppStore } from '../../state/StoreContext';
 import type { RecognitionFailure } from '../../voice/transcriptionResult';
-import { Notice } from '../shared/Notice';
+import { Notice } from '../common/Notice';
 
 const MESSAGES: Record<RecognitionFailure, string> = {
   unavailable:

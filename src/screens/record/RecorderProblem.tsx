@@ -6,7 +6,7 @@ import { EmptyState } from '../../components/EmptyState';
 import type { IconName } from '../../components/Icon';
 import type { RecorderPhase, RecorderProblem } from '../../state/recordingSlice';
 import { useStoreApi } from '../../state/StoreContext';
-import { useAnnouncement } from '../shared/useAnnouncement';
+import { useAnnouncement } from '../common/useAnnouncement';
 
 const CONTENT: Record<RecorderProblem, { icon: IconName; title: string; message: string }> = {
   microphoneDenied: {

@@ -7,7 +7,7 @@ import { Icon } from '../../components/Icon';
 import type { RecorderPhase } from '../../state/recordingSlice';
 import { useAppStore } from '../../state/StoreContext';
 import { spacing, useColors } from '../../theme';
-import { useAnnouncement } from '../shared/useAnnouncement';
+import { useAnnouncement } from '../common/useAnnouncement';
 
 interface RecorderStatusProps {
   phase: RecorderPhase;

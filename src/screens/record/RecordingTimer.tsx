@@ -5,7 +5,7 @@ import { AppText } from '../../components/AppText';
 import { useAppStore } from '../../state/StoreContext';
 import { spacing } from '../../theme';
 import { formatDuration, MAX_RECORDING_MS, RECORDING_WARNING_MS } from '../../voice/duration';
-import { useAnnouncement } from '../shared/useAnnouncement';
+import { useAnnouncement } from '../common/useAnnouncement';
 
 export function RecordingTimer(): ReactElement {
   const elapsedSeconds = useAppStore(state => Math.floor(state.recorderProgress.positionMs / 1000));

@@ -8,8 +8,8 @@ import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { ScrollBody } from '../../components/ScrollBody';
 import { spacing } from '../../theme';
-import { AppMark } from '../shared/AppMark';
-import { Screen } from '../shared/Screen';
+import { AppMark } from '../common/AppMark';
+import { Screen } from '../common/Screen';
 
 export function AboutScreen(): ReactElement {
   return (

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { formatCount } from '../../prompts/text';
 import { useAppStore } from '../../state/StoreContext';
-import { Notice } from '../shared/Notice';
+import { Notice } from '../common/Notice';
 
 function describeOmitted(omittedCount: number): string | undefined {
   if (omittedCount === 0) return undefined;

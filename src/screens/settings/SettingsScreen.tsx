@@ -11,8 +11,8 @@ import { Spinner } from '../../components/Spinner';
 import { useAppStore, useStoreApi } from '../../state/StoreContext';
 import { spacing } from '../../theme';
 import { LOCALE_LABELS } from '../../voice/locale';
+import { Screen } from '../common/Screen';
 import type { ScreenProps } from '../routes';
-import { Screen } from '../shared/Screen';
 import { ExportResult } from './ExportResult';
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactElement {
