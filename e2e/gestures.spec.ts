@@ -11,7 +11,7 @@ import {
   waitForSheetToClose,
 } from './support/app';
 import { expect, test } from './support/fixtures';
-import { dragBy, pressFinger } from './support/touch';
+import { dragBy, startTouch } from './support/touch';
 
 const CARD = 'Summarize this';
 const CARD_LEFT = 16;
@@ -72,9 +72,9 @@ test('a vertical drag scrolls the list without copying', async ({ page }) => {
 });
 
 test('a long press opens the menu without copying', async ({ page }) => {
-  const finger = await pressFinger(getCard(page, CARD));
+  const touch = await startTouch(getCard(page, CARD));
   await getButton(page, 'Share').waitFor();
-  await finger.release();
+  await touch.release();
 
   await tapButton(page, 'Move to pile');
 

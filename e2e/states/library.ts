@@ -9,7 +9,7 @@ import {
   tapButton,
   waitForSheetToClose,
 } from '../support/app';
-import { pressFinger } from '../support/touch';
+import { startTouch } from '../support/touch';
 
 const FIRST_CARD = 'Rewrite this so';
 
@@ -61,8 +61,8 @@ export const LIBRARY_STATES = {
   },
   async swipe(page) {
     await searchSample(page, '3 bullets');
-    const finger = await pressFinger(getCard(page, 'Summarize'));
-    await finger.moveBy(-110, 0);
+    const touch = await startTouch(getCard(page, 'Summarize'));
+    await touch.moveBy(-110, 0);
   },
   async undo(page) {
     await openMenu(page);

@@ -1,5 +1,5 @@
 import { getButton, openApp, openPiles, SAMPLE, tapButton } from '../support/app';
-import { pressFinger } from '../support/touch';
+import { startTouch } from '../support/touch';
 
 async function openSamplePiles(page) {
   await openApp(page, SAMPLE);
@@ -14,8 +14,8 @@ export const PILES_STATES = {
   list: openSamplePiles,
   async dragging(page) {
     await openSamplePiles(page);
-    const finger = await pressFinger(page.getByTestId('drag-handle-Writing'));
-    await finger.moveBy(0, 95);
+    const touch = await startTouch(page.getByTestId('drag-handle-Writing'));
+    await touch.moveBy(0, 95);
   },
   async add(page) {
     await openSamplePiles(page);

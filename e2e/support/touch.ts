@@ -3,8 +3,8 @@ import type { Locator } from '@playwright/test';
 const STEP_COUNT = 12;
 const FRAME_MS = 16;
 
-/** Puts a finger on the center of `target`. Playwright's own touch API can only tap. */
-export async function pressFinger(target: Locator) {
+/** Starts a touch at the center of `target`. Playwright's own touch API can only tap. */
+export async function startTouch(target: Locator) {
   const page = target.page();
   await target.hover({ trial: true });
   const box = (await target.boundingBox())!;
@@ -28,9 +28,9 @@ export async function pressFinger(target: Locator) {
 }
 
 export async function dragBy(target: Locator, deltaX: number, deltaY: number) {
-  const finger = await pressFinger(target);
-  await finger.moveBy(deltaX, deltaY);
+  const touch = await startTouch(target);
+  await touch.moveBy(deltaX, deltaY);
   // A release in motion is a fling, and Chromium discards the tap that follows one.
   await target.page().waitForTimeout(150);
-  await finger.release();
+  await touch.release();
 }

@@ -1,7 +1,7 @@
 import { Children, type PropsWithChildren, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { createStyleHook, radii, spacing } from '../theme';
+import { createPanelStyle, createStyleHook, spacing } from '../theme';
 import { AppText } from './AppText';
 
 interface ListGroupProps {
@@ -31,10 +31,7 @@ const useStyles = createStyleHook(colors =>
   StyleSheet.create({
     title: { marginBottom: 6, marginLeft: spacing.xs },
     panel: {
-      backgroundColor: colors.surface,
-      borderColor: colors.border,
-      borderRadius: radii.card,
-      borderWidth: 1,
+      ...createPanelStyle(colors),
       overflow: 'hidden',
     },
     divider: { borderTopColor: colors.border, borderTopWidth: 1 },

@@ -1,7 +1,5 @@
 export const MAX_PROMPT_LENGTH = 20_000;
 
-export const RECORDING_ONLY_LABEL = 'Recording — no text yet';
-
 const SURROGATE_PAIR = /[\uD800-\uDBFF][\uDC00-\uDFFF]/g;
 
 /** Counts code points, as SQLite's `length()` does. */

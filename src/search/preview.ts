@@ -1,7 +1,10 @@
 import type { Prompt } from '../prompts/prompt';
+import { isBlank } from '../prompts/text';
 import { findClusterStart } from './clusters';
 import { createIndexConverter } from './normalize';
 import type { SearchTerm } from './query';
+
+const RECORDING_ONLY_LABEL = 'Recording — no text yet';
 
 /** More than a card's four lines can show, so that layout never measures a whole prompt. */
 const MAX_PREVIEW_LENGTH = 280;
@@ -12,12 +15,14 @@ const EXCERPT_CONTEXT_LENGTH = 36;
 
 /**
  * The start of the prompt with blank lines collapsed, or an excerpt when the longest of `terms` first
- * occurs beyond the first lines.
+ * occurs beyond the first lines. A prompt with no text gets a label instead.
  */
 export function createPreview(prompt: Prompt, terms: SearchTerm[] = []): string {
   const { text } = prompt;
+  if (isBlank(text)) return RECORDING_ONLY_LABEL;
+
   const matchIndex = findFirstMatchIndex(prompt, terms);
-  const textStart = Math.max(text.search(/\S/), 0);
+  const textStart = text.search(/\S/);
   const isExcerpt = !fitsInFirstLines(text.slice(textStart, matchIndex));
   const start = isExcerpt ? findExcerptStart(text, matchIndex) : textStart;
   const end = findClusterStart(text, start + MAX_PREVIEW_LENGTH);

@@ -6,7 +6,7 @@ import type { SliceContext, StoreState } from './types';
 const LAST_USED_LOCALE_KEY = 'lastUsedLocale';
 
 /** What the user can do to make an unavailable language available. */
-export type SpeechRemedy = 'permission' | LanguageInstallMethod;
+export type SpeechRecoveryAction = 'permission' | LanguageInstallMethod;
 
 export interface SpeechSettingsSlice {
   defaultLocale: SpeechLocale;
@@ -19,7 +19,7 @@ export interface SpeechSettingsSlice {
   readPermissions(mode: 'check' | 'request'): Promise<VoicePermissions>;
   openSystemSettings(): Promise<void>;
   isLocaleAvailable(locale: SpeechLocale): Promise<boolean>;
-  findSpeechRemedy(locale: SpeechLocale): Promise<SpeechRemedy>;
+  getSpeechRecoveryAction(locale: SpeechLocale): Promise<SpeechRecoveryAction>;
   /** Resolves with whether the system accepted the request. */
   downloadLanguage(locale: SpeechLocale): Promise<boolean>;
 }
@@ -69,7 +69,7 @@ export function createSpeechSettingsSlice(context: SliceContext): SpeechSettings
 
     isLocaleAvailable: locale => recognizer.isAvailable(locale),
 
-    async findSpeechRemedy(locale) {
+    async getSpeechRecoveryAction(locale) {
       const { isMicrophoneGranted, isSpeechGranted } = await get().readPermissions('check');
       return isMicrophoneGranted && isSpeechGranted
         ? recognizer.getInstallMethod(locale)

@@ -6,6 +6,7 @@ import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { useAppStore } from '../../state/StoreContext';
 import {
+  createPanelStyle,
   createStyleHook,
   PRESSED_OPACITY,
   radii,
@@ -89,11 +90,8 @@ function Timeline(): ReactElement {
 const useStyles = createStyleHook(colors =>
   StyleSheet.create({
     player: {
+      ...createPanelStyle(colors),
       alignItems: 'center',
-      backgroundColor: colors.surface,
-      borderColor: colors.border,
-      borderRadius: radii.card,
-      borderWidth: 1,
       flexDirection: 'row',
       gap: spacing.md,
       padding: spacing.md,

@@ -1,7 +1,7 @@
 import { useEffect, useState, type ReactElement } from 'react';
 
 import { TextButton } from '../../components/TextButton';
-import { selectDraftLocale, type SpeechRemedy } from '../../state/speechSettingsSlice';
+import { selectDraftLocale, type SpeechRecoveryAction } from '../../state/speechSettingsSlice';
 import { useAppStore, useStoreApi } from '../../state/StoreContext';
 import { Notice } from '../common/Notice';
 import { TranscribeAgainButton } from './TranscribeAgainButton';
@@ -9,9 +9,9 @@ import { TranscribeAgainButton } from './TranscribeAgainButton';
 const MESSAGE =
   "Transcription isn't available for this language on this device. Your recording is saved — type the words or try again later.";
 
-type Remedy = SpeechRemedy | 'downloadRequested';
+type RecoveryAction = SpeechRecoveryAction | 'downloadRequested';
 
-const DETAILS: Partial<Record<Remedy, string>> = {
+const DETAILS: Partial<Record<RecoveryAction, string>> = {
   permission: 'Saypile needs your permission to use the microphone and speech recognition.',
   systemSettings: 'Add the language in Settings › General › Keyboard, and turn on Dictation.',
   downloadRequested: 'Your phone was asked to download the language. Try again once it has.',
@@ -19,22 +19,23 @@ const DETAILS: Partial<Record<Remedy, string>> = {
 
 /** The unavailable message, with whatever would make the language available on this phone. */
 export function UnavailableNotice(): ReactElement {
-  const { findSpeechRemedy, downloadLanguage, openSystemSettings } = useStoreApi().getState();
+  const { getSpeechRecoveryAction, downloadLanguage, openSystemSettings } =
+    useStoreApi().getState();
   const locale = useAppStore(selectDraftLocale);
-  const [remedy, setRemedy] = useState<Remedy>('none');
+  const [recoveryAction, setRecoveryAction] = useState<RecoveryAction>('none');
 
   useEffect(() => {
-    void findSpeechRemedy(locale).then(setRemedy);
-  }, [findSpeechRemedy, locale]);
+    void getSpeechRecoveryAction(locale).then(setRecoveryAction);
+  }, [getSpeechRecoveryAction, locale]);
 
   async function requestDownload(): Promise<void> {
-    if (await downloadLanguage(locale)) setRemedy('downloadRequested');
+    if (await downloadLanguage(locale)) setRecoveryAction('downloadRequested');
   }
 
   return (
-    <Notice tone="warning" text={MESSAGE} detail={DETAILS[remedy]}>
+    <Notice tone="warning" text={MESSAGE} detail={DETAILS[recoveryAction]}>
       <TranscribeAgainButton />
-      {remedy === 'download' && (
+      {recoveryAction === 'download' && (
         <TextButton
           icon="download"
           color="warning"
@@ -42,7 +43,7 @@ export function UnavailableNotice(): ReactElement {
           onPress={requestDownload}
         />
       )}
-      {remedy === 'permission' && (
+      {recoveryAction === 'permission' && (
         <TextButton color="warning" label="Open Settings" onPress={openSystemSettings} />
       )}
     </Notice>

@@ -5,10 +5,10 @@ import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { formatRelativeDate } from '../../prompts/dates';
 import type { Prompt } from '../../prompts/prompt';
-import { isBlank, RECORDING_ONLY_LABEL } from '../../prompts/text';
+import { isBlank } from '../../prompts/text';
 import { createPreview } from '../../search/preview';
 import { useAppStore } from '../../state/StoreContext';
-import { createStyleHook, radii, spacing, TOUCH_TARGET } from '../../theme';
+import { createPanelStyle, createStyleHook, spacing, TOUCH_TARGET } from '../../theme';
 import { formatDuration } from '../../voice/duration';
 import { PromptDetails } from './PromptDetails';
 import { PromptText } from './PromptText';
@@ -35,7 +35,7 @@ export function PromptCardBody(props: PromptCardBodyProps): ReactElement {
   const dateReferenceMs = useAppStore(state => state.dateReferenceMs);
 
   const hasText = !isBlank(prompt.text);
-  const preview = hasText ? createPreview(prompt, searchTerms) : RECORDING_ONLY_LABEL;
+  const preview = createPreview(prompt, searchTerms);
   const relativeDate = formatRelativeDate(prompt.createdAt, dateReferenceMs);
   const duration = prompt.audioPath && formatDuration(prompt.audioDurationMs ?? 0);
   const labelParts = [preview, pile?.name, duration, relativeDate, duration && 'Has a recording'];
@@ -79,10 +79,7 @@ export function PromptCardBody(props: PromptCardBodyProps): ReactElement {
 const useStyles = createStyleHook(colors =>
   StyleSheet.create({
     card: {
-      backgroundColor: colors.surface,
-      borderColor: colors.border,
-      borderRadius: radii.card,
-      borderWidth: 1,
+      ...createPanelStyle(colors),
       gap: 6,
       paddingBottom: spacing.md,
       paddingHorizontal: spacing.lg,

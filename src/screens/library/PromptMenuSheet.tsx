@@ -5,7 +5,7 @@ import { Icon } from '../../components/Icon';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { MenuSheet } from '../../components/MenuSheet';
-import { isBlank, RECORDING_ONLY_LABEL } from '../../prompts/text';
+import { isBlank } from '../../prompts/text';
 import { createPreview } from '../../search/preview';
 import { findPrompt } from '../../state/librarySlice';
 import { useStoreApi } from '../../state/StoreContext';
@@ -34,7 +34,7 @@ export function PromptMenuSheet({ navigation, route }: ScreenProps<'PromptMenu'>
   return (
     <MenuSheet label="Prompt actions">
       <AppText variant="detail" color="textMuted" numberOfLines={2}>
-        {hasText ? createPreview(prompt) : RECORDING_ONLY_LABEL}
+        {createPreview(prompt)}
       </AppText>
       <ListGroup>
         {hasText && (

@@ -9,7 +9,7 @@ import type { Pile } from '../../piles/pile';
 import { getPileCount } from '../../prompts/pileFilter';
 import { formatCount } from '../../prompts/text';
 import { useAppStore } from '../../state/StoreContext';
-import { createStyleHook, radii, spacing } from '../../theme';
+import { createPanelStyle, createStyleHook, spacing } from '../../theme';
 import { useAppNavigation } from '../routes';
 import { usePileMoves } from './usePileMoves';
 
@@ -60,11 +60,8 @@ export function PileRow({ pile }: PileRowProps): ReactElement {
 const useStyles = createStyleHook(colors =>
   StyleSheet.create({
     row: {
+      ...createPanelStyle(colors),
       alignItems: 'center',
-      backgroundColor: colors.surface,
-      borderColor: colors.border,
-      borderRadius: radii.card,
-      borderWidth: 1,
       flexDirection: 'row',
       overflow: 'hidden',
     },
