@@ -65,6 +65,6 @@ export interface SpeechRecognizer {
   ): Promise<void>;
   /** Never rejects. */
   getInstallMethod(locale: SpeechLocale): Promise<LanguageInstallMethod>;
-  /** Requires the install method `download`. Resolves once the system has accepted the request. */
+  /** Requires the install method `download`. May resolve only when the download ends. */
   downloadLanguage(locale: SpeechLocale): Promise<void>;
 }

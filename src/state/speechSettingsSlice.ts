@@ -20,7 +20,7 @@ export interface SpeechSettingsSlice {
   openSystemSettings(): Promise<void>;
   isLocaleAvailable(locale: SpeechLocale): Promise<boolean>;
   getSpeechRecoveryAction(locale: SpeechLocale): Promise<SpeechRecoveryAction>;
-  /** Resolves with whether the system accepted the request. */
+  /** Resolves with false if the request or the download fails. */
   downloadLanguage(locale: SpeechLocale): Promise<boolean>;
 }
 
@@ -81,7 +81,7 @@ export function createSpeechSettingsSlice(context: SliceContext): SpeechSettings
         await recognizer.downloadLanguage(locale);
         return true;
       } catch (error) {
-        get().showFailure("The download didn't start.", error);
+        get().showFailure("The language wasn't downloaded.", error);
         return false;
       }
     },

@@ -29,7 +29,9 @@ export function UnavailableNotice(): ReactElement {
   }, [getSpeechRecoveryAction, locale]);
 
   async function requestDownload(): Promise<void> {
-    if (await downloadLanguage(locale)) setRecoveryAction('downloadRequested');
+    // Set first, because from Android 14 the request may resolve only when the download ends.
+    setRecoveryAction('downloadRequested');
+    if (!(await downloadLanguage(locale))) setRecoveryAction('download');
   }
 
   return (

@@ -135,3 +135,22 @@ test('where languages are added in the system settings, the editor says where', 
   expect(screen.getByText(/General › Keyboard/)).toBeVisible();
   expect(screen.queryByText('Download language')).toBeNull();
 });
+
+test('a download request is confirmed before the download ends', async () => {
+  await renderEditor('unavailable', { downloadLanguage: () => new Promise(() => {}) });
+
+  await pressButton('Download language');
+
+  expect(screen.getByText(/was asked to download/)).toBeVisible();
+});
+
+test('a failed download can be requested again', async () => {
+  await renderEditor('unavailable', {
+    downloadLanguage: () => Promise.reject(new Error('Failed')),
+  });
+
+  await pressButton('Download language');
+
+  expect(screen.getByText(/^The language wasn't downloaded/)).toBeOnTheScreen();
+  expect(getButton('Download language')).toBeVisible();
+});
