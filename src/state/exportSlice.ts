@@ -6,7 +6,7 @@ import type { SliceContext } from './types';
 
 export type ExportStatus =
   | { phase: 'idle' | 'exporting' }
-  | { phase: 'exported'; promptCount: number; omittedCount: number }
+  | { phase: 'exported'; promptCount: number; omittedCount: number; fileCount: number }
   | { phase: 'empty'; omittedCount: number }
   | { phase: 'failed'; message: string };
 
@@ -20,14 +20,20 @@ export function createExportSlice({ set, get, services }: SliceContext): ExportS
   async function writeBackup(): Promise<ExportStatus> {
     await yieldToRenderer();
     const { prompts, piles } = get();
-    const backupExport = createExport(prompts, piles, getCurrentTimestamp());
-    const { fileName, fileText, promptCount, omittedCount } = backupExport;
+    const { files, promptCount, omittedCount } = createExport(
+      prompts,
+      piles,
+      getCurrentTimestamp()
+    );
     if (promptCount === 0) return { phase: 'empty', omittedCount };
 
-    const result = await services.backupFiles.save(fileName, fileText);
-    return result === 'saved'
-      ? { phase: 'exported', promptCount, omittedCount }
-      : { phase: 'idle' };
+    for (const [index, { name, text }] of files.entries()) {
+      if ((await services.backupFiles.save(name, text)) === 'saved') continue;
+      if (index === 0) return { phase: 'idle' };
+      const message = `Your backup is incomplete: it stopped after file ${index} of ${files.length}.`;
+      return { phase: 'failed', message };
+    }
+    return { phase: 'exported', promptCount, omittedCount, fileCount: files.length };
   }
 
   return {

@@ -4,6 +4,11 @@ import { formatCount } from '../../prompts/text';
 import { useAppStore } from '../../state/StoreContext';
 import { Notice } from '../common/Notice';
 
+function describeExport(promptCount: number, fileCount: number): string {
+  const summary = `Backup saved with ${formatCount(promptCount, 'prompt')}.`;
+  return fileCount === 1 ? summary : `${summary} It is in ${fileCount} files; import each of them.`;
+}
+
 function describeOmitted(omittedCount: number): string | undefined {
   if (omittedCount === 0) return undefined;
   return `Left out: ${formatCount(omittedCount, 'recording')} with no text.`;
@@ -19,7 +24,7 @@ export function ExportResult(): ReactElement | null {
         <Notice
           tone="accent"
           icon="check-circle-outline"
-          text={`Backup saved with ${formatCount(status.promptCount, 'prompt')}.`}
+          text={describeExport(status.promptCount, status.fileCount)}
           detail={describeOmitted(status.omittedCount)}
           onDismiss={dismiss}
         />

@@ -3,6 +3,9 @@ import { screen } from '@testing-library/react-native';
 import { version } from '../../../package.json';
 import { getButton, pressButton, renderApp } from '../../../test/support/app';
 import { buildPiles, buildPrompt, buildSpokenPrompt } from '../../../test/support/builders';
+import * as exportModule from '../../backup/createExport';
+
+const { createExport } = exportModule;
 
 async function renderSettings(library = { prompts: [buildPrompt()] }) {
   const services = await renderApp(library);
@@ -71,6 +74,33 @@ test('a failed export is never reported as saved', async () => {
 
   expect(screen.getByText(/^Your backup wasn't saved/)).toBeVisible();
   expect(screen.queryByText(/^Backup saved/)).toBeNull();
+});
+
+describe('a backup in two files', () => {
+  async function renderWithSmallLimit() {
+    jest
+      .spyOn(exportModule, 'createExport')
+      .mockImplementationOnce((...args) => createExport(...args, 100));
+    return renderSettings({ prompts: [buildPrompt(), buildPrompt()] });
+  }
+
+  test('is confirmed with the number of files', async () => {
+    const { backupFiles } = await renderWithSmallLimit();
+
+    await pressButton(/^Export backup/);
+
+    expect(backupFiles.savedFiles).toHaveLength(2);
+    expect(screen.getByText(/It is in 2 files/)).toBeVisible();
+  });
+
+  test('is reported as incomplete when the second file is cancelled', async () => {
+    const { backupFiles } = await renderWithSmallLimit();
+    backupFiles.save = jest.fn().mockResolvedValueOnce('saved').mockResolvedValue('cancelled');
+
+    await pressButton(/^Export backup/);
+
+    expect(screen.getByText(/^Your backup is incomplete/)).toBeVisible();
+  });
 });
 
 test('an empty library has nothing to export', async () => {
